@@ -1,0 +1,113 @@
+import { DAY, HOUR } from '../utils/calendar';
+import { isPossible } from './records';
+import { intersect, lengthOf, subtract, union } from './spans';
+
+const LEFT_RUNNING_AFTER = 6 * HOUR;
+const LEFT_RUNNING_RATIO = 4;
+
+function firstPart(spans, length) {
+    const part = [];
+    let left = length;
+    for (const { start, end } of spans) {
+        if (left > 0) part.push({ start, end: Math.min(end, start + left) });
+        left -= end - start;
+    }
+    return part;
+}
+
+/** From start to end, without the pauses. A pause that was never resumed has no end. */
+export function unpausedTime({ start, end, pauses }) {
+    const whole = end > start ? [{ start, end }] : [];
+    if (!pauses?.length) return whole;
+    return subtract(whole, union(pauses.map((pause) => ({ start: pause.start, end: pause.end ?? end }))));
+}
+
+function activityOf({ id, start, end, pauses, durationSec, totalDistanceM, elevationAscendedM }, now) {
+    const unpaused = unpausedTime({ start, end: Math.min(end, now), pauses });
+    const wasEndedLate = durationSec * 1000 < lengthOf(unpaused) / 2;
+    const active = wasEndedLate ? firstPart(unpaused, durationSec * 1000) : unpaused;
+    return {
+        id,
+        start,
+        end: active.length ? active[active.length - 1].end : start,
+        active,
+        activeLength: lengthOf(active),
+        minutes: durationSec / 60,
+        distance: Number.isFinite(totalDistanceM) && totalDistanceM > 0 ? totalDistanceM : null,
+        ascent: Number.isFinite(elevationAscendedM) && elevationAscendedM >= 0 ? elevationAscendedM : null,
+    };
+}
+
+function isCopyOf(activity, kept) {
+    const wasLeftRunning =
+        kept.activeLength > LEFT_RUNNING_AFTER &&
+        kept.activeLength > LEFT_RUNNING_RATIO * activity.activeLength;
+    return !wasLeftRunning && lengthOf(intersect(activity.active, kept.active)) > activity.activeLength / 2;
+}
+
+const longestFirst = (a, b) => b.activeLength - a.activeLength || (a.id < b.id ? -1 : 1);
+
+/** Each activity with those that overlap it, found in one sweep so that only they need comparing. */
+function rivalsOf(activities) {
+    const rivals = new Map();
+    const meet = (one, other) => (rivals.get(one) ?? rivals.set(one, []).get(one)).push(other);
+    for (let at = 0; at < activities.length; at++) {
+        for (
+            let later = at + 1;
+            later < activities.length && activities[later].start < activities[at].end;
+            later++
+        ) {
+            meet(activities[at], activities[later]);
+            meet(activities[later], activities[at]);
+        }
+    }
+    return rivals;
+}
+
+/** The store's workouts as activities, in order: impossible ones left out, and copies counted once. */
+export function activitiesOf(workouts, now) {
+    const activities = workouts
+        .filter((workout) => isPossible(workout, workout.durationSec, now))
+        .map((workout) => activityOf(workout, now))
+        .sort((a, b) => a.start - b.start);
+
+    const rivals = rivalsOf(activities);
+    const kept = new Set();
+    for (const activity of [...rivals.keys()].sort(longestFirst)) {
+        const matches = rivals.get(activity).filter((rival) => kept.has(rival) && isCopyOf(activity, rival));
+        const [original] = matches.sort(longestFirst);
+        if (original) {
+            original.distance ??= activity.distance;
+            original.ascent ??= activity.ascent;
+        } else kept.add(activity);
+    }
+    return activities.filter((activity) => !rivals.has(activity) || kept.has(activity));
+}
+
+/** The activities that touch a span. Whether one is a copy depends on its neighbours, so those are read too. */
+export async function readActivities(source, { start, end }, now) {
+    const touches = (activity) => activity.start < end && activity.end >= start;
+    const nearby = await source.queryWorkouts(start - DAY, end + DAY, { now });
+    let from = start;
+    let to = end;
+    for (const workout of nearby.filter(touches)) {
+        from = Math.min(from, workout.start);
+        to = Math.max(to, Math.min(workout.end, now));
+    }
+    const reachesFurther = from < start - DAY || to > end + DAY;
+    const workouts = reachesFurther ? await source.queryWorkouts(from - DAY, to + DAY, { now }) : nearby;
+    return activitiesOf(workouts, now).filter(touches);
+}
+
+/** A value as amounts, spread evenly over an activity's active time, or at its start when it has none. */
+export function spreadOver({ start, active, activeLength }, value) {
+    if (activeLength === 0) return [{ start, end: start, value }];
+    return active.map((span) => ({
+        start: span.start,
+        end: span.end,
+        value: value * ((span.end - span.start) / activeLength),
+    }));
+}
+
+export const minutesOf = (activities) =>
+    activities.flatMap((activity) => spreadOver(activity, activity.minutes));
