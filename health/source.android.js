@@ -1,0 +1,1 @@
+export { createHealthConnectSource as createPlatformSource } from './healthConnect/source';

@@ -1,0 +1,1 @@
+export { createHealthKitSource as createPlatformSource } from './healthKit/source';

@@ -1,0 +1,231 @@
+// HealthKit as @kingstinct/react-native-healthkit's Swift presents it, in place of the Nitro modules.
+import { createLedger, createMeter, mergeByPriority, slice } from './ledger';
+
+const PREFIX = 'HKQuantityTypeIdentifier';
+const WORKOUTS = 'HKWorkoutTypeIdentifier';
+
+// The first iOS version of each type.
+const SINCE = {
+    StepCount: 8,
+    FlightsClimbed: 8,
+    ActiveEnergyBurned: 8,
+    DistanceWalkingRunning: 8,
+    DistanceCycling: 8,
+    AppleExerciseTime: 9.3,
+    DistanceSwimming: 10,
+    DistanceWheelchair: 10,
+    DistanceDownhillSnowSports: 11.2,
+    DistanceRowing: 18,
+    DistancePaddleSports: 18,
+    DistanceSkatingSports: 18,
+    DistanceCrossCountrySkiing: 18,
+};
+
+const NAMES = { steps: 'StepCount', flights: 'FlightsClimbed', exerciseMinutes: 'AppleExerciseTime' };
+
+export const nativeTypeOf = ({ type, sport = 'WalkingRunning' }) =>
+    type === 'workouts' ? WORKOUTS : PREFIX + (NAMES[type] ?? `Distance${sport}`);
+
+const nsError = (code, text) => new Error(`Error Domain=com.apple.healthkit Code=${code} "${text}"`);
+
+function timeOf(date, fallback) {
+    if (date === undefined) return fallback;
+    if (!(date instanceof Date))
+        throw new Error(`Value is ${date === null ? 'null' : typeof date}, expected a Date`);
+    return date.getTime();
+}
+
+/** Dates anywhere but under `date` are ignored. */
+function rangeOf(filter) {
+    if (filter === null) throw new Error('Value is null, expected an Object');
+    const { startDate, endDate, strictStartDate, strictEndDate } = filter?.date ?? {};
+    const [start, end] = [timeOf(startDate, -Infinity), timeOf(endDate, Infinity)];
+    const matches = (record) =>
+        (strictStartDate ? record.start : record.end) >= start &&
+        (strictEndDate ? record.end : record.start) < end;
+    return { start, end, matches };
+}
+
+/** The Health app here is set to miles. */
+function unitFor(id, unit) {
+    const own = id.includes('Distance')
+        ? { mi: 1609.344, m: 1 }
+        : { [id.includes('Time') ? 'min' : id.includes('Energy') ? 'kcal' : 'count']: 1 };
+    const name = unit ?? Object.keys(own)[0];
+    if (!own[name]) throw new Error(`Incompatible unit ${name} for ${id}`);
+    return (value) => ({ unit: name, quantity: value / own[name] });
+}
+
+function limited(list, { limit, ascending }) {
+    if (typeof limit !== 'number') throw new Error('Value is undefined, expected a number');
+    const ordered = ascending ? list : [...list].reverse();
+    return limit > 0 ? ordered.slice(0, limit) : ordered;
+}
+
+function fieldsOf(workout) {
+    const event = (type, time) => ({
+        type,
+        startDate: new Date(time),
+        endDate: new Date(time),
+        metadata: {},
+    });
+    const pauses = (workout.pauses ?? []).flatMap(({ start, end }) => [
+        event(1, start),
+        ...(end ? [event(2, end)] : []),
+    ]);
+    const events = [...pauses, ...(workout.events ?? []).map(([type, time]) => event(type, time))];
+    const ascent = workout.elevationAscendedM ?? null;
+    return {
+        uuid: workout.id,
+        workoutActivityType: 37,
+        startDate: new Date(workout.start),
+        endDate: new Date(workout.end),
+        duration: { unit: 's', quantity: workout.durationSec },
+        totalDistance:
+            typeof workout.totalDistanceM === 'number'
+                ? { unit: 'meters', quantity: workout.totalDistanceM }
+                : undefined,
+        metadata:
+            workout.metadata ??
+            (ascent === null ? {} : { HKElevationAscended: { unit: 'm', quantity: ascent } }),
+        events: events.length ? events : undefined,
+    };
+}
+
+export function createHealthKitStore(options = {}) {
+    const ledger = createLedger();
+    const workouts = [];
+    const store = {
+        version: 18,
+        isAvailable: true,
+        isAsked: true,
+        isLocked: false,
+        refused: [],
+        historyStart: null,
+        liveProxies: 0,
+        requests: [],
+        beforeQuery: () => {},
+        meter: createMeter(),
+        ...options,
+        add(content) {
+            for (const sample of content.samples ?? []) ledger.add(nativeTypeOf(sample), sample);
+            for (const workout of content.workouts ?? []) workouts.push(workout);
+            workouts.sort((a, b) => a.start - b.start);
+        },
+    };
+
+    function exists(id) {
+        const since = id === WORKOUTS ? 8 : SINCE[id.replace(PREFIX, '')];
+        if (!since) throw new Error(`Cannot convert "${id}" to enum QuantityTypeIdentifier`);
+        return since <= store.version;
+    }
+
+    /** A refusal looks like no data, and withheld history like none. */
+    async function visible(id, range) {
+        await store.beforeQuery();
+        if (!exists(id))
+            throw new Error(`Failed to initialize unrecognized quantityType with identifier ${id}`);
+        if (!store.isAvailable) throw nsError(1, 'Health data is unavailable on this device');
+        if (!store.isAsked) throw nsError(5, 'Authorization not determined');
+        if (store.isLocked) throw nsError(6, 'Protected health data is inaccessible');
+        if (store.refused.some((type) => nativeTypeOf({ type }) === id)) return [];
+        const records = id === WORKOUTS ? workouts : ledger.overlapping(id, range.start, range.end);
+        return records.filter(
+            (record) => range.matches(record) && record.start >= (store.historyStart ?? -Infinity),
+        );
+    }
+
+    function proxyOf(workout) {
+        const fields = fieldsOf(workout);
+        store.liveProxies += 1;
+        const { proxy, revoke } = Proxy.revocable(
+            {
+                ...fields,
+                toJSON: () => fields,
+                dispose() {
+                    store.liveProxies -= 1;
+                    revoke();
+                },
+            },
+            {},
+        );
+        return proxy;
+    }
+
+    const CoreModule = {
+        isHealthDataAvailable: () => store.isAvailable,
+        isObjectTypeAvailable: exists,
+        getRequestStatusForAuthorization: async ({ toRead = [] }) =>
+            store.isAsked || toRead.length === 0 ? 2 : 1,
+        async requestAuthorization(request) {
+            store.requests.push(request);
+            store.isAsked ||= request.toRead?.filter(exists).length > 0;
+            return true;
+        },
+        getEarliestAuthorizedSampleDates: async (ids) =>
+            Object.fromEntries(store.historyStart ? ids.map((id) => [id, new Date(store.historyStart)]) : []),
+    };
+
+    const QuantityTypeModule = {
+        async queryStatisticsCollectionForQuantity(
+            id,
+            statistics,
+            anchorDate,
+            interval,
+            { unit, filter } = {},
+        ) {
+            const anchor = timeOf(anchorDate);
+            const quantityOf = unitFor(id, unit);
+            const [minutes, hours, days] = ['minute', 'hour', 'day'].map((key) =>
+                Math.trunc(interval[key] ?? 0),
+            );
+            const fixed = (minutes + hours * 60) * 60_000;
+            if (fixed + days === 0) throw new Error('The interval must not be empty');
+            const edgeOf = (at) =>
+                (days ? new Date(anchor).setDate(anchorDate.getDate() + at * days) : anchor) + at * fixed;
+            const sums = slice(
+                mergeByPriority(await visible(id, rangeOf(filter))),
+                edgeOf,
+                fixed + days * 86_400_000,
+            );
+            store.meter.note('collection', id, sums.size);
+            return [...sums].map(([at, sum]) => ({
+                startDate: new Date(edgeOf(at)),
+                endDate: new Date(edgeOf(at + 1)),
+                sumQuantity: statistics.includes('cumulativeSum') ? quantityOf(sum) : undefined,
+                sources: [],
+            }));
+        },
+
+        // What this call does with a sample that crosses its range is undocumented, so here it counts whole.
+        async queryStatisticsForQuantity(id, statistics, { unit, filter } = {}) {
+            const records = mergeByPriority(await visible(id, rangeOf(filter)));
+            store.meter.note('sum', id, 1);
+            const sum = records.reduce((total, record) => total + record.value, 0);
+            return { sumQuantity: records.length ? unitFor(id, unit)(sum) : undefined, sources: [] };
+        },
+
+        async queryQuantitySamples(id, request) {
+            const records = limited(await visible(id, rangeOf(request.filter)), request);
+            const quantityOf = unitFor(id, request.unit);
+            store.meter.note('raw', id, records.length, true);
+            return records.map(({ start, end, value, device }) => ({
+                ...quantityOf(value),
+                startDate: new Date(start),
+                endDate: new Date(end),
+                sourceRevision: { source: { name: device } },
+            }));
+        },
+    };
+
+    const WorkoutsModule = {
+        async queryWorkoutSamples(request) {
+            const found = limited(await visible(WORKOUTS, rangeOf(request.filter)), request);
+            store.meter.note('workouts', WORKOUTS, found.length);
+            return found.map(proxyOf);
+        },
+    };
+
+    store.modules = { CoreModule, QuantityTypeModule, WorkoutsModule };
+    return store;
+}
