@@ -53,11 +53,11 @@ export const METRICS = [
         quantity: 'elevation',
         all: {
             recipe: allDayFlights,
-            method: 'Flights climbed × 3 m. Activities can be higher, as it uses each workout’s own ascent.',
+            method: 'Flights climbed × {flight}. Activities can be higher, as it uses each workout’s own ascent.',
         },
         activities: {
             recipe: workoutAscent,
-            method: 'Each workout’s own ascent, or flights climbed × 3 m where it has none.',
+            method: 'Each workout’s own ascent, or flights climbed × {flight} where it has none.',
         },
     },
     {

@@ -4,7 +4,7 @@ import { minutesOf, spreadOver } from './workouts';
 // A recipe turns what the store holds into amounts. It is given `buckets` (the spans to fill), `activities()`
 // (those that touch them) and `amounts(type, spans)` (the store's total for each span).
 
-const METRES_PER_FLIGHT = 3;
+export const METRES_PER_FLIGHT = 3;
 
 const activeTime = (activities) => union(activities.flatMap((activity) => activity.active));
 

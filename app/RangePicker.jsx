@@ -1,0 +1,81 @@
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Header from '../components/Header';
+import NamePrompt from '../components/NamePrompt';
+import RangeForm from '../components/RangeForm';
+import SavedRangeRow from '../components/SavedRangeRow';
+import Screen, { WIDEST_FORM } from '../components/Screen';
+import { SectionTitle } from '../components/Section';
+import Text from '../components/Text';
+import { GAP } from '../constants/theme';
+import { useSay } from '../context/MessageContext';
+import { useSavedRanges } from '../context/useSavedRanges';
+import { useView, useViewActions } from '../context/ViewContext';
+import { dayOf, toIsoDate } from '../utils/calendar';
+import { parseRange } from '../utils/rangeInput';
+
+export default function RangePicker({ navigation }) {
+    const say = useSay();
+    const { plan } = useView();
+    const { select } = useViewActions();
+    const { ranges, problem, add, rename, remove } = useSavedRanges();
+    // The range being named: a saved one has an id.
+    const [naming, setNaming] = useState(null);
+
+    const apply = useCallback(
+        ({ first, last }) => {
+            // A saved range can end tomorrow after a flight west, but one that breaks a limit outright is refused.
+            const { error } = parseRange(
+                toIsoDate(first),
+                toIsoDate(last),
+                Math.max(last, dayOf(Date.now())),
+            );
+            if (error || first > dayOf(Date.now())) return say(error ?? 'This range has not started yet.');
+            select({ kind: 'custom', first, last });
+            return navigation.goBack();
+        },
+        [select, navigation, say],
+    );
+    const discard = useCallback(async ({ id }) => say((await remove(id)) ?? null), [remove, say]);
+
+    const hint = ranges?.length
+        ? 'Tap to apply, hold to rename, swipe left to delete.'
+        : 'No saved ranges yet. Pick two dates and tap Save.';
+    const top = (
+        <View style={styles.top}>
+            <Header hasBack title="Custom range" />
+            <RangeForm initial={plan.period} onApply={apply} onSave={setNaming} />
+            <SectionTitle>Saved ranges</SectionTitle>
+            <Text kind="note" tone={problem ? 'down' : 'quiet'} style={styles.hint}>
+                {problem ?? (ranges && hint)}
+            </Text>
+        </View>
+    );
+
+    return (
+        <>
+            <Screen
+                as={FlatList}
+                widest={WIDEST_FORM}
+                ListHeaderComponent={top}
+                data={ranges ?? []}
+                renderItem={({ item }) => (
+                    <SavedRangeRow range={item} onApply={apply} onRename={setNaming} onDelete={discard} />
+                )}
+            />
+            {naming && (
+                <NamePrompt
+                    title={naming.id ? 'Rename range' : 'Name this range'}
+                    initialName={naming.name}
+                    onSave={(name) => (naming.id ? rename(naming.id, name) : add(name, naming))}
+                    onClose={() => setNaming(null)}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    top: { gap: GAP.m },
+    hint: { paddingHorizontal: GAP.xs },
+});

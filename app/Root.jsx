@@ -1,0 +1,56 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from '../components/ErrorBoundary';
+import Shell from '../components/Shell';
+import { AccessProvider } from '../context/AccessContext';
+import { FormatProvider } from '../context/FormatContext';
+import { MessageProvider } from '../context/MessageContext';
+import { PreferencesProvider, usePreferences } from '../context/PreferencesContext';
+import { ThemeProvider } from '../context/ThemeContext';
+import { ViewProvider } from '../context/ViewContext';
+import Navigator from './Navigator';
+
+// The splash stays until the first screen is drawn, with its fonts and in the chosen theme.
+preventAutoHideAsync();
+
+function ChosenTheme({ children }) {
+    return <ThemeProvider choice={usePreferences().preferences.theme}>{children}</ThemeProvider>;
+}
+
+export default function Root() {
+    const [areFontsLoaded, fontError] = useFonts({
+        Inter_400Regular,
+        Inter_500Medium,
+        Inter_600SemiBold,
+        Inter_700Bold,
+        ...Feather.font,
+    });
+    return (
+        <ErrorBoundary>
+            <GestureHandlerRootView>
+                <SafeAreaProvider>
+                    <MessageProvider>
+                        <PreferencesProvider>
+                            <ChosenTheme>
+                                <FormatProvider>
+                                    <AccessProvider>
+                                        <ViewProvider>
+                                            <Shell>{(areFontsLoaded || fontError) && <Navigator />}</Shell>
+                                        </ViewProvider>
+                                    </AccessProvider>
+                                </FormatProvider>
+                            </ChosenTheme>
+                        </PreferencesProvider>
+                    </MessageProvider>
+                </SafeAreaProvider>
+            </GestureHandlerRootView>
+        </ErrorBoundary>
+    );
+}

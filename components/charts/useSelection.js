@@ -1,0 +1,12 @@
+import { useCallback, useState } from 'react';
+import { tick } from '../haptics';
+
+/** The selected bucket's index, or null, and a setter that gives a haptic tick. */
+export function useSelection() {
+    const [selected, setSelected] = useState(null);
+    const select = useCallback((index) => {
+        tick();
+        setSelected(index);
+    }, []);
+    return [selected, select];
+}

@@ -1,0 +1,44 @@
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { defaultPreferences } from '../utils/locale';
+import { clearStorage, readPreferences, writePreferences } from '../utils/storage';
+import { useSay } from './MessageContext';
+
+const PreferencesContext = createContext(null);
+
+export const usePreferences = () => useContext(PreferencesContext);
+
+export function PreferencesProvider({ children }) {
+    const say = useSay();
+    const [preferences, setPreferences] = useState(null);
+
+    useEffect(() => {
+        readPreferences()
+            .catch(() => ({}))
+            .then((stored) => setPreferences({ ...defaultPreferences(), ...stored }));
+    }, []);
+
+    const change = useCallback(
+        (changes) => {
+            setPreferences((current) => ({ ...current, ...changes }));
+            writePreferences(defaultPreferences(), changes).catch(() =>
+                say('That choice could not be saved. It holds until the app closes.'),
+            );
+        },
+        [say],
+    );
+
+    const value = useMemo(() => {
+        async function clear() {
+            try {
+                await clearStorage();
+                setPreferences(defaultPreferences());
+                say('Saved ranges and preferences are cleared.');
+            } catch {
+                say('Your saved ranges and preferences could not be cleared. Try again.');
+            }
+        }
+        return { preferences, change, clear };
+    }, [preferences, change, say]);
+
+    return preferences && <PreferencesContext value={value}>{children}</PreferencesContext>;
+}

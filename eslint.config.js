@@ -1,0 +1,49 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// A layer may import only those after it.
+const LAYERS = ['app', 'components', 'context', 'health', 'stats', 'utils', 'constants'];
+
+const refuse = (selector, name) => ({ selector, message: `Hermes lacks ${name}, or gets it wrong.` });
+
+module.exports = defineConfig([
+    { ignores: ['dist/', 'build/', 'android/', 'ios/', '.expo/', 'test-results/', '**/node_modules/'] },
+    expo,
+    { rules: { 'no-unused-vars': 'error' } },
+    ...LAYERS.map((layer, index) => ({
+        files: [`${layer}/**/*.{js,jsx}`],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    patterns: [
+                        {
+                            regex: `^(\\.\\./)+(${[...LAYERS.slice(0, index), 'tests', 'bench'].join('|')})/`,
+                            message: 'Imports point down the layers.',
+                        },
+                        ...(layer === 'stats'
+                            ? [{ regex: '^[^.]', message: 'stats/ is plain functions.' }]
+                            : []),
+                    ],
+                },
+            ],
+            'no-restricted-syntax': [
+                'error',
+                refuse('MemberExpression[property.name=/^(formatRange|formatToParts)$/]', 'this method'),
+                refuse('Property[key.name=/^(notation|signDisplay)$/]', 'this option'),
+                refuse(
+                    'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+                    'this part of Intl',
+                ),
+            ],
+        },
+    })),
+    { files: ['tests/**'], languageOptions: { globals: { ...globals.jest, setZone: 'readonly' } } },
+    {
+        files: ['*.config.js', 'plugins/**', 'tests/**', 'bench/**'],
+        languageOptions: { globals: globals.node },
+    },
+    // The benchmark's peers are installed only when it runs.
+    { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
+]);

@@ -1,0 +1,50 @@
+const METRES_IN = { km: 1000, mi: 1609.344, m: 1, ft: 0.3048 };
+
+// Values that should land on a half can fall just short of it.
+const NOISE = 1e-9;
+
+function plain(format, { unit = '', size = 1, digits = 0, averageDigits = digits }) {
+    const partsWith = (places) => (value) => [[format.number(value / size + NOISE, places), unit]];
+    return {
+        parts: partsWith(digits),
+        averageParts: partsWith(averageDigits),
+        size,
+        smallestStep: 10 ** -digits,
+        tick(value) {
+            const shown = Math.round((value / size) * 10) / 10;
+            const [scaled, suffix] =
+                shown >= 1e6 ? [shown / 1e6, 'M'] : shown >= 1e4 && !unit ? [shown / 1e3, 'k'] : [shown, ''];
+            return `${format.number(scaled, Number.isInteger(scaled) ? 0 : 1)}${suffix}${unit && value > 0 ? ` ${unit}` : ''}`;
+        },
+    };
+}
+
+function duration(format) {
+    function parts(value) {
+        const whole = Math.round(value + NOISE);
+        const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
+        return [
+            ...(hours ? [[format.number(hours), 'h']] : []),
+            ...(minutes || !hours ? [[format.number(minutes), 'min']] : []),
+        ];
+    }
+    const tick = (value) => (value === 0 ? format.number(0) : textOf(parts(value)));
+    return { parts, averageParts: parts, size: 1, smallestStep: 1, isTime: true, tick };
+}
+
+/** Parts are `[number, unit]` pairs, so that a unit can be set more quietly. */
+export const textOf = (parts) => parts.flat().filter(Boolean).join(' ');
+
+/** How each kind of value is shown. Values come in counts, metres and minutes; `size` is one shown unit in those. */
+export function createQuantities(format, { distanceUnit, elevationUnit }) {
+    const quantities = {
+        count: plain(format, {}),
+        rareCount: plain(format, { averageDigits: 1 }),
+        distance: plain(format, { unit: distanceUnit, size: METRES_IN[distanceUnit], digits: 1 }),
+        elevation: plain(format, { unit: elevationUnit, size: METRES_IN[elevationUnit] }),
+        duration: duration(format),
+    };
+    for (const quantity of Object.values(quantities))
+        quantity.text = (value) => textOf(quantity.parts(value));
+    return quantities;
+}
