@@ -18,7 +18,7 @@ module.exports = defineConfig({
         launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
     },
     webServer: {
-        command: `npx serve --no-clipboard --no-request-logging -l tcp://127.0.0.1:${PORT} dist`,
+        command: `npx serve --no-clipboard --no-request-logging -l tcp://127.0.0.1:${PORT} ${process.env.PREVIEW_DIR ?? 'dist'}`,
         port: PORT,
         env: { NO_UPDATE_CHECK: '1' },
     },

@@ -1,5 +1,5 @@
 // What must hold in any zone, on any date, for any data.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFakeHealthSource } from '../../health/fake/FakeHealthSource';
 import { METRICS } from '../../stats/metrics';
 import { periodOf, stepFrom } from '../../stats/periods';

@@ -1,0 +1,110 @@
+// Drives the preview as a user would.
+const { default: AxeBuilder } = require('@axe-core/playwright');
+const { expect } = require('@playwright/test');
+
+const NOW = '2027-01-06T12:00:00+01:00';
+
+const inBerlin = (time) => (/Z|\+/.test(time) ? time : `${time}+01:00`);
+
+/** Times without an offset are Berlin's winter time. */
+const sample = (type, value, start, end = start) => ({
+    type,
+    value,
+    start: inBerlin(start),
+    end: inBerlin(end),
+    sourceWorkoutId: null,
+});
+
+const workout = (id, start, end, more) => ({
+    id,
+    activityType: 'running',
+    start: inBerlin(start),
+    end: inBerlin(end),
+    durationSec: (Date.parse(inBerlin(end)) - Date.parse(inBerlin(start))) / 1000,
+    totalDistanceM: null,
+    elevationAscendedM: null,
+    ...more,
+});
+
+/** Without a scenario it shows the sample data. `preferences: null` is a fresh install. */
+async function openApp(page, { scenario, now = NOW, preferences = {}, stored = {} } = {}) {
+    await page.clock.setSystemTime(new Date(now));
+    const keys = {
+        ...(preferences && {
+            preferences: JSON.stringify({ version: 1, onboardingDone: true, ...preferences }),
+        }),
+        ...stored,
+    };
+    await page.addInitScript(
+        ([content, entries]) => {
+            window.healthScenario = content ?? undefined;
+            if (sessionStorage.isSeeded) return;
+            sessionStorage.isSeeded = true;
+            Object.assign(localStorage, entries);
+        },
+        [scenario, keys],
+    );
+    await page.goto('/');
+}
+
+/** The element with that test id on the screen in front. */
+const shown = (page, id) => page.getByTestId(id).filter({ visible: true });
+
+/** Real touches. `fingers` has a `[from, to]` pair of `{ x, y }` for each; `hold` is the wait before they move. */
+async function touch(page, fingers, { hold = 0, rest = 0, steps = 12 } = {}) {
+    const session = await page.context().newCDPSession(page);
+    const send = (type, share) =>
+        session.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints:
+                type === 'touchEnd'
+                    ? []
+                    : fingers.map(([from, to], id) => ({
+                          id,
+                          x: from.x + (to.x - from.x) * share,
+                          y: from.y + (to.y - from.y) * share,
+                      })),
+        });
+    await send('touchStart', 0);
+    await page.waitForTimeout(hold);
+    for (let step = 1; step <= steps; step++) await send('touchMove', step / steps);
+    await page.waitForTimeout(rest);
+    await send('touchEnd');
+    await session.detach();
+}
+
+/** Returns a function from a share of the element's width to a point on its middle line. */
+async function pointsOn(locator) {
+    await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    const { x, y, width, height } = await locator.boundingBox();
+    return (share) => ({ x: x + width * share, y: y + height / 2 });
+}
+
+async function expectAccessible(page) {
+    await page.waitForFunction(() =>
+        document.getAnimations().every((animation) => animation.playState !== 'running'),
+    );
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const faults = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+    expect(
+        faults.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`),
+    ).toEqual([]);
+}
+
+/** No text leaves the screen or overflows its box. */
+async function expectUnclipped(page) {
+    const clipped = await page.evaluate(() =>
+        [...document.querySelectorAll('[dir=auto]')]
+            .filter((element) => {
+                const { left, right, width } = element.getBoundingClientRect();
+                const overflows =
+                    element.scrollWidth > element.clientWidth + 1 ||
+                    element.scrollHeight > element.clientHeight + 4;
+                return width > 0 && (left < -1 || right > window.innerWidth + 1 || overflows);
+            })
+            .map((element) => element.textContent),
+    );
+    expect(clipped).toEqual([]);
+}
+
+module.exports = { sample, workout, openApp, shown, touch, pointsOn, expectAccessible, expectUnclipped };
