@@ -59,6 +59,7 @@ const useSheet = themed(({ colors }) =>
         target: {
             flexGrow: 1,
             minWidth: TOUCH_TARGET,
+            maxWidth: '100%',
             minHeight: TOUCH_TARGET,
             borderRadius: CORNER.control,
         },
