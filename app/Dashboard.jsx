@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import AccessNotice from '../components/AccessNotice';
 import Action from '../components/Action';
+import EaseIn from '../components/EaseIn';
 import Header from '../components/Header';
 import MetricCard from '../components/MetricCard';
 import PeriodControls from '../components/PeriodControls';
@@ -70,7 +70,7 @@ export default function Dashboard({ navigation }) {
                 plan={plan}
                 isSettled={METRICS.every(({ id }) => results[id]?.isLoading === false)}
             />
-            <Animated.View entering={FadeIn} style={styles.grid}>
+            <EaseIn style={styles.grid}>
                 {METRICS.map((metric, index) => (
                     <MetricCard
                         key={metric.id}
@@ -81,7 +81,7 @@ export default function Dashboard({ navigation }) {
                         onOpen={open}
                     />
                 ))}
-            </Animated.View>
+            </EaseIn>
         </RefreshableScreen>
     );
 }

@@ -18,7 +18,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useView, useViewActions } from '../context/ViewContext';
 import { metricById } from '../stats/metrics';
 import { METRES_PER_FLIGHT } from '../stats/recipes';
-import { periodDates, periodName } from '../utils/labels';
+import { periodDates } from '../utils/labels';
 
 const SIDE_BY_SIDE_FROM = 960;
 
@@ -37,12 +37,7 @@ export default function MetricDetail({ route }) {
 
     return (
         <RefreshableScreen metricId={metric.id}>
-            <Header
-                hasBack
-                testID="period-title"
-                above={`${periodName(plan, format)} · ${periodDates(plan, format)}`}
-                title={metric.name}
-            />
+            <Header hasBack testID="period-title" above={periodDates(plan, format)} title={metric.name} />
             <PeriodControls kind={period.kind} isRunning={period.isRunning} sourceMode={sourceMode} />
             <AccessNotice plan={plan} isSettled={result.isLoading === false} />
             {result.error && result.summary && (

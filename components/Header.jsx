@@ -21,6 +21,7 @@ export default function Header({ above, title, hasBack, action, testID }) {
     return (
         <View style={isStacked ? styles.stack : styles.row}>
             {back}
+            {isStacked && action}
             <View style={isStacked ? styles.stackedWords : styles.words} testID={testID}>
                 {above && (
                     <Text kind="caps" tone="quiet">
@@ -31,7 +32,7 @@ export default function Header({ above, title, hasBack, action, testID }) {
                     {title}
                 </Text>
             </View>
-            {action}
+            {!isStacked && action}
         </View>
     );
 }

@@ -14,6 +14,9 @@ import Text from './Text';
 
 const SIDE_BY_SIDE_FROM = 290;
 
+// From this width, the longest name and a pill share a line.
+const ONE_LINE_FROM = 230;
+
 /** One metric on the Dashboard. Its size depends on the width and the text size, never on its state. */
 function MetricCard({ metric, result = {}, width, isTall, onOpen }) {
     const { scale } = useTheme();
@@ -51,7 +54,7 @@ function MetricCard({ metric, result = {}, width, isTall, onOpen }) {
                 onPressIn={() => setIsPressed(true)}
                 onPressOut={() => setIsPressed(false)}
             />
-            <View style={[styles.top, { height: (scale > 1.2 && isStacked ? 32 : 22) * scale }]}>
+            <View style={[styles.top, { height: (inner < ONE_LINE_FROM * scale ? 44 : 22) * scale }]}>
                 <Icon name={metric.icon} size={15} />
                 <Text kind="caps" tone="quiet" style={styles.name}>
                     {metric.name}
@@ -97,8 +100,15 @@ const styles = StyleSheet.create({
     card: { paddingTop: GAP.m },
     pressed: { opacity: 0.6 },
     passive: { pointerEvents: 'none' },
-    top: { flexDirection: 'row', alignItems: 'center', gap: GAP.s, pointerEvents: 'none' },
-    name: { flex: 1 },
+    top: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        columnGap: GAP.s,
+        pointerEvents: 'none',
+    },
+    name: { flexGrow: 1 },
     body: { pointerEvents: 'box-none' },
     sideBySide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     value: { justifyContent: 'center', pointerEvents: 'none' },

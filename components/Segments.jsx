@@ -6,8 +6,9 @@ import { tick } from './haptics';
 import Text from './Text';
 
 /**
- * One choice of a few: segments in a grey well, or with `chips`, pills that wrap. Paper's own segments and
- * chips cut their labels at large text sizes and hide their state on the web, so this builds on its ripple.
+ * One choice of a few: segments in a grey well, or with `chips`, pills that wrap. Paper's own segments cut
+ * their labels at large text sizes, and neither they nor its chips can tell a browser which is chosen, so this
+ * builds on its ripple.
  */
 export default function Segments({ label, options, value, onChange, testID, chips = false, style }) {
     const sheet = useSheet();

@@ -47,8 +47,8 @@ export function comparisonText({ period, comparison, now }, format) {
 }
 
 /** The moment up to which a running total counts. */
-export function reachText(time, { period, now }, format) {
-    if (period.bucketUnit === 'hour' || !isMidnight(time)) return format.moment(time, isOld(time, now));
+export function reachText(time, { now }, format) {
+    if (!isMidnight(time)) return format.moment(time, isOld(time, now));
     return format.date(dayOf(time - 1), isOld(time, now) ? 'dayYear' : 'day');
 }
 

@@ -10,10 +10,15 @@ function plain(format, { unit = '', size = 1, digits = 0, averageDigits = digits
         averageParts: partsWith(averageDigits),
         size,
         smallestStep: 10 ** -digits,
-        tick(value) {
+        // The axis's top decides the abbreviation, so that its labels match.
+        tick(value, top = value) {
             const shown = Math.round((value / size) * 10) / 10;
             const [scaled, suffix] =
-                shown >= 1e6 ? [shown / 1e6, 'M'] : shown >= 1e4 && !unit ? [shown / 1e3, 'k'] : [shown, ''];
+                unit || value === 0 || top < 1e4
+                    ? [shown, '']
+                    : top < 1e6
+                      ? [shown / 1e3, 'k']
+                      : [shown / 1e6, 'M'];
             return `${format.number(scaled, Number.isInteger(scaled) ? 0 : 1)}${suffix}${unit && value > 0 ? ` ${unit}` : ''}`;
         },
     };

@@ -73,7 +73,7 @@ export default function Axes({ period, quantity, format, window, target, initial
                     testID="value-label"
                     style={[styles.value, { top: inset + height * (1 - share) - 8 * scale }]}
                 >
-                    {quantity.tick(top * share)}
+                    {quantity.tick(top * share, top)}
                 </Text>
             ))}
             <View style={[styles.times, { top: inset + height + 6 * scale }]}>

@@ -13,6 +13,7 @@ import LivePath from './LivePath';
 import { useZoom } from './useZoom';
 
 const PLOT_HEIGHT = 180;
+const DOT_ROOM = 6;
 const RESCALE = { duration: 180 };
 
 export const chartHeight = (scale) => PLOT_HEIGHT + 36 * scale;
@@ -91,7 +92,12 @@ export default function Plot({
                     collapsable={false}
                     style={[styles.plot, box]}
                 >
-                    <Svg width={width} height={box.height} viewBox={`0 ${-plot.top} ${width} ${box.height}`}>
+                    <Svg
+                        width={width + DOT_ROOM}
+                        height={box.height}
+                        viewBox={`0 ${-plot.top} ${width + DOT_ROOM} ${box.height}`}
+                        style={styles.drawing}
+                    >
                         <Path
                             d={[0, height / 2, height].map((y) => `M0 ${y}H${width}`).join('')}
                             stroke={colors.line}
@@ -132,6 +138,7 @@ export default function Plot({
 
 const styles = StyleSheet.create({
     summary: { position: 'absolute', left: 0, top: 0, bottom: 0 },
+    drawing: { position: 'absolute' },
     plot: { position: 'absolute', top: 0 },
     reset: { position: 'absolute', right: 0, top: -TOUCH_TARGET },
 });

@@ -107,7 +107,8 @@ export function labelledRange(window, stride, width, labelWidth, overhang, count
             window.from + window.span - 1,
             Math.floor(positionAt(width + overhang.right - labelWidth / 2, window, width) - 0.5),
         );
-        return [Math.ceil(first / stride) * stride, last + 1];
+        const aligned = Math.ceil(first / stride) * stride;
+        return [aligned > last ? first : aligned, last + 1];
     }
     const page = stride * 4;
     const from = Math.floor(window.from / page) * page;

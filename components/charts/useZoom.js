@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { bucketAt, clampWindow, positionAt, restingWindow, zoomAbout } from './geometry';
@@ -98,7 +98,8 @@ export function useZoom(count, width, onSelect, testID) {
             .withTestId(`${testID}-tap`)
             .maxDistance(12)
             .onEnd((event, isFinished) => {
-                if (isFinished) selectAnew(event);
+                // A key press belongs to the focused bucket's own element.
+                if (isFinished && event.pointerType !== PointerType.KEY) selectAnew(event);
             });
 
         return {
