@@ -41,6 +41,7 @@ function MonthHeader({ month, addMonth, firstDay }) {
 function DayCell({ date, state, marking, onPress }) {
     const sheet = useSheet();
     const { format } = useFormat();
+    const isTextLarge = useTheme().scale > 1.4;
     const day = fromIsoDate(date.dateString);
     const disabled = state === 'disabled';
     const tone = marking?.isEdge ? 'onFill' : disabled ? 'faint' : 'text';
@@ -57,7 +58,7 @@ function DayCell({ date, state, marking, onPress }) {
                 marking?.isEdge && sheet.edge,
             ]}
         >
-            <Text kind="control" tone={tone}>
+            <Text kind={isTextLarge ? 'axis' : 'control'} tone={tone}>
                 {format.number(date.day)}
             </Text>
         </Pressable>
