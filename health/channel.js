@@ -8,6 +8,12 @@ import { createRangeMemory } from './rangeMemory';
 // Room for every stretch of five years and their comparison, so that a load in several tries can finish.
 const MOST_PIECES = 30_000;
 
+function sumBetween(values, first, last) {
+    let sum = 0;
+    for (let at = first; at <= last; at++) sum += values[at];
+    return sum;
+}
+
 /**
  * One native type of a store, with its memory. `native` has:
  * - `readDays(first, next, now)`: `{ day, value }` rows of daily totals
@@ -20,8 +26,12 @@ export function createChannel(native) {
     const dayMemory = createRangeMemory(async (first, next) => {
         // The stores cut every day at the clock time of the first, so that one must have a midnight.
         const from = clockOf(startOfDay(first)) === 0 ? first : first - 1;
+        const rows = await native.readDays(from, next, readAt);
+        if (rows.length === 0) return null;
         const totals = new Float64Array(next - first);
-        for (const { day, value } of await native.readDays(from, next, readAt)) {
+        // Without a JIT, an index is much faster than an iterator.
+        for (let at = 0, count = rows.length; at < count; at++) {
+            const { day, value } = rows[at];
             if (day >= first && day < next && value > 0 && value < Infinity) totals[day - first] = value;
         }
         return totals;
@@ -31,23 +41,23 @@ export function createChannel(native) {
     let readAt = null;
     let refreshes = 0;
 
-    /** Returns a function that sums the daily totals from `first` to `last`. */
+    /** Returns a function that sums the daily totals from `first` to `last`, or null when there are none. */
     async function readTotals(first, last, now) {
         readAt ??= now;
         if (now !== readAt && last >= dayOf(Math.min(readAt, now))) {
             dayMemory.forgetFrom(dayOf(Math.min(readAt, now)));
             readAt = now;
         }
+        const reads = await dayMemory.cover(first, last + 1);
+        if (reads.every(({ rows }) => rows === null)) return null;
         const totals = new Float64Array(last + 1 - first);
-        for (const { start, end, rows } of await dayMemory.cover(first, last + 1)) {
+        for (const { start, end, rows } of reads) {
             const from = Math.max(start, first);
-            totals.set(rows.subarray(from - start, Math.min(end, last + 1) - start), from - first);
+            const to = Math.min(end, last + 1);
+            if (rows) totals.set(rows.subarray(from - start, to - start), from - first);
+            else totals.fill(0, from - first, to - first);
         }
-        return (days) => {
-            let sum = 0;
-            for (let day = days.first; day <= days.last; day++) sum += totals[day - first];
-            return sum;
-        };
+        return (days) => sumBetween(totals, days.first - first, days.last - first);
     }
 
     /** The value of each piece. `derived` ones are left at zero, and `schedule` runs the native calls. */
@@ -93,7 +103,13 @@ export function createChannel(native) {
     return {
         /** The runs and pieces of a division (see pieces.js), each with its value. */
         async read({ first, last, runs, pieces, days }, now, schedule) {
-            const totalOf = await readTotals(first, last, now);
+            const found = await readTotals(first, last, now);
+            // Most of HealthKit's distance types are empty.
+            if (!found && !native.isAbroad) return [];
+            const totalOf = found ?? (() => 0);
+            const wholeDays = runs.map((run) => ({ start: run.start, end: run.end, value: totalOf(run) }));
+            if (pieces.length === 0) return wholeDays;
+
             // Of a day in two pieces, as at a comparison's cut, the second is what the first leaves.
             const halved = days.filter(
                 ({ day, isTiled, indexes }) => isTiled && indexes.length === 2 && !native.isAbroad?.(day),
@@ -113,10 +129,7 @@ export function createChannel(native) {
                 for (const piece of day.pieces) piece.isEstimated = true;
             }
             if (native.roundsDown) filledDays.filter((day) => day.isTiled).forEach(restoreFractions);
-            return [
-                ...runs.map((run) => ({ start: run.start, end: run.end, value: totalOf(run) })),
-                ...filled,
-            ];
+            return wholeDays.concat(filled);
         },
 
         forget() {

@@ -25,10 +25,11 @@ export function divide(spans, now) {
         const end = Math.min(span.end, midnight);
         if (start > now) break;
         const startDay = dayOf(start);
-        const first = start === startOfDay(startDay) ? startDay : startDay + 1;
+        const isAtMidnight = start === startOfDay(startDay);
+        const first = isAtMidnight ? startDay : startDay + 1;
         const next = dayOf(end);
         const run = next > first && {
-            start: startOfDay(first),
+            start: isAtMidnight ? start : startOfDay(first),
             end: startOfDay(next),
             first,
             last: next - 1,

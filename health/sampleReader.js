@@ -5,9 +5,21 @@ import { divide, groupByDay } from './pieces';
 
 const CALLS_AT_ONCE = 4;
 
+/** The spans as a channel reads them, or null when none has begun. */
+function divisionOf(spans, now) {
+    const { runs, pieces } = divide(spans, now);
+    const ends = [runs[0], runs[runs.length - 1], pieces[0], pieces[pieces.length - 1]].filter(Boolean);
+    if (ends.length === 0) return null;
+    const first = Math.min(...ends.map((part) => part.first));
+    const last = Math.max(...ends.map((part) => part.last));
+    return { first, last, runs, pieces, days: groupByDay(pieces) };
+}
+
 /** Answers sample queries from the store's own statistics, in as few native calls as it can. */
 export function createSampleReader(store) {
     const channelsByType = new Map();
+    // The metrics of one view ask about the same list of spans.
+    const divisions = new WeakMap();
     // One queue for all cards, so that the shown period is served before any comparison.
     let enqueue = createQueue(CALLS_AT_ONCE);
 
@@ -40,14 +52,10 @@ export function createSampleReader(store) {
 
     return {
         async read(type, spans, { now, signal, onProgress }) {
-            const { runs, pieces } = divide(spans, now);
-            const ends = [runs[0], runs[runs.length - 1], pieces[0], pieces[pieces.length - 1]].filter(
-                Boolean,
-            );
-            if (ends.length === 0) return [];
-            const first = Math.min(...ends.map((part) => part.first));
-            const last = Math.max(...ends.map((part) => part.last));
-            const division = { first, last, runs, pieces, days: groupByDay(pieces) };
+            if (divisions.get(spans)?.now !== now)
+                divisions.set(spans, { now, division: divisionOf(spans, now) });
+            const { division } = divisions.get(spans);
+            if (!division) return [];
 
             const schedule = createScheduler(signal, onProgress);
             const answers = await Promise.all(

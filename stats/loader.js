@@ -8,6 +8,8 @@ const hullOf = (spans) => ({ start: spans[0].start, end: spans[spans.length - 1]
 export function createLoader(source, plan) {
     const { now, sourceMode, period, comparison } = plan;
     const activityReads = new Map();
+    const elapsed = period.buckets.slice(0, period.elapsedCount);
+    const wholeComparison = between([comparison.start, ...comparison.positions]);
 
     function activitiesIn(span) {
         const key = `${span.start} ${span.end}`;
@@ -37,17 +39,14 @@ export function createLoader(source, plan) {
      * costs a call per workout, so it is read only when `pastCut` asks for it.
      */
     return async function load(metric, options = {}) {
-        const shown = await measure(metric, period.buckets.slice(0, period.elapsedCount), options);
+        const shown = await measure(metric, elapsed, options);
         const summary = summarize(plan, shown.values, shown.isEstimated);
         options.onPeriod?.(summary);
         if (options.signal?.aborted) return summary;
 
-        const count = options.pastCut || sourceMode === 'all' ? Infinity : period.elapsedCount;
-        const compared = await measure(
-            metric,
-            between([comparison.start, ...comparison.positions.slice(0, count)]),
-            options,
-        );
+        const isWhole = options.pastCut || sourceMode === 'all';
+        const spans = isWhole ? wholeComparison : wholeComparison.slice(0, period.elapsedCount);
+        const compared = await measure(metric, spans, options);
         return withComparison(summary, compared.values);
     };
 }

@@ -73,7 +73,8 @@ export const splitAt = (spans, edges) =>
  */
 export function sumInto(spans, amounts) {
     const sums = new Array(spans.length).fill(0);
-    for (const { start, end, value } of amounts) {
+    for (let index = 0; index < amounts.length; index++) {
+        const { start, end, value } = amounts[index];
         let at = indexAfter(spans, start);
         if (at < spans.length && spans[at].start <= start && end <= spans[at].end) {
             sums[at] += value;

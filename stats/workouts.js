@@ -24,14 +24,15 @@ export function unpausedTime({ start, end, pauses }) {
 
 function activityOf({ id, start, end, pauses, durationSec, totalDistanceM, elevationAscendedM }, now) {
     const unpaused = unpausedTime({ start, end: Math.min(end, now), pauses });
-    const wasEndedLate = durationSec * 1000 < lengthOf(unpaused) / 2;
+    const unpausedLength = lengthOf(unpaused);
+    const wasEndedLate = durationSec * 1000 < unpausedLength / 2;
     const active = wasEndedLate ? firstPart(unpaused, durationSec * 1000) : unpaused;
     return {
         id,
         start,
         end: active.length ? active[active.length - 1].end : start,
         active,
-        activeLength: lengthOf(active),
+        activeLength: wasEndedLate ? lengthOf(active) : unpausedLength,
         minutes: durationSec / 60,
         distance: Number.isFinite(totalDistanceM) && totalDistanceM > 0 ? totalDistanceM : null,
         ascent: Number.isFinite(elevationAscendedM) && elevationAscendedM >= 0 ? elevationAscendedM : null,
@@ -72,6 +73,7 @@ export function activitiesOf(workouts, now) {
         .sort((a, b) => a.start - b.start);
 
     const rivals = rivalsOf(activities);
+    if (rivals.size === 0) return activities;
     const kept = new Set();
     for (const activity of [...rivals.keys()].sort(longestFirst)) {
         const matches = rivals.get(activity).filter((rival) => kept.has(rival) && isCopyOf(activity, rival));
@@ -90,7 +92,8 @@ export async function readActivities(source, { start, end }, now) {
     const nearby = await source.queryWorkouts(start - DAY, end + DAY, { now });
     let from = start;
     let to = end;
-    for (const workout of nearby.filter(touches)) {
+    const crossesEdge = (workout) => (workout.start < start || workout.end > end) && touches(workout);
+    for (const workout of nearby.filter(crossesEdge)) {
         from = Math.min(from, workout.start);
         to = Math.max(to, Math.min(workout.end, now));
     }
