@@ -20,6 +20,10 @@ jest.mock('expo', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics', () => ({ selectionAsync: () => mockDevice.haptic() }));
+// Metro bundles this source. In the compiled copy, Babel cannot find the gestures to make them worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 
 export const device = mockDevice;
 
