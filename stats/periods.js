@@ -68,7 +68,8 @@ export function periodOf(selection, now, weekStart) {
     const start = edges[0];
     const end = edges[edges.length - 1];
     const buckets = between(edges).map((span) => ({
-        ...span,
+        start: span.start,
+        end: span.end,
         isFuture: span.start > now,
         isRunning: span.start <= now && now < span.end,
     }));
