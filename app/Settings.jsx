@@ -29,6 +29,7 @@ function Choice({ name, icon, title, chips }) {
                 label={title}
                 testID={name}
                 chips={chips || isTextLarge}
+                perRow={4}
                 options={CHOICES[name]}
                 value={preferences[name]}
                 onChange={(value) => change({ [name]: value })}

@@ -1,10 +1,10 @@
+import { TEXT_STYLES } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { textOf } from '../utils/quantities';
 import Text from './Text';
 
 // A bold tabular digit's width, as a share of the font size.
 const DIGIT_WIDTH = 0.62;
-const SIZES = { display: 32, figure: 24, stat: 20 };
 
 /** A big value with quiet units, or a dash for none. It shrinks to fit `width`. */
 export default function Figure({ parts, kind, width, ...props }) {
@@ -13,7 +13,7 @@ export default function Figure({ parts, kind, width, ...props }) {
     const units = shown.reduce((sum, [, unit]) => sum + unit.length, 0);
     const fit = Math.min(
         1,
-        width / ((textOf(shown).length - units * 0.3) * DIGIT_WIDTH * SIZES[kind] * scale),
+        width / ((textOf(shown).length - units * 0.3) * DIGIT_WIDTH * TEXT_STYLES[kind].size * scale),
     );
     const fontSize = text[kind].fontSize * fit;
     return (

@@ -26,7 +26,7 @@ function MetricCard({ metric, result = {}, width, isTall, onOpen }) {
     const quantity = quantities[metric.quantity];
     const inner = width - 2 * GAP.l;
     const isStacked = isTall || inner < SIDE_BY_SIDE_FROM * (scale > 1.2 ? scale : 0.9);
-    const sideWidth = isStacked ? inner : Math.round(inner * 0.46);
+    const sideWidth = isStacked ? inner : Math.round(inner * (error ? 0.6 : 0.46));
     const sideHeight = isStacked ? Math.max(isTall ? 96 : 0, TOUCH_TARGET * scale * 1.25) : 52 * scale;
     const description = summary && summaryText(summary, quantity, format);
 

@@ -9,6 +9,8 @@ import Action from './Action';
 import { useContentWidth } from './Screen';
 import Segments from './Segments';
 
+const SEVEN_CHIPS_WIDTH = 348;
+
 /** The period chips, the arrows and the source switch. */
 function PeriodControls({ kind, isRunning, sourceMode }) {
     const navigation = useNavigation();
@@ -23,6 +25,7 @@ function PeriodControls({ kind, isRunning, sourceMode }) {
                 testID="period"
                 options={CHOICES.lastPeriodKind}
                 value={kind}
+                perRow={room < SEVEN_CHIPS_WIDTH ? 4 : undefined}
                 style={isWide && styles.chips}
                 onChange={(chosen) =>
                     chosen === 'custom' ? navigation.navigate('RangePicker') : select({ kind: chosen })

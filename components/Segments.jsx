@@ -6,11 +6,11 @@ import { tick } from './haptics';
 import Text from './Text';
 
 /**
- * One choice of a few: segments in a grey well, or with `chips`, pills that wrap. Paper's own segments cut
+ * One choice of a few: segments in a grey well, or with `chips`, pills that wrap, at most `perRow` a row. Paper's own segments cut
  * their labels at large text sizes, and neither they nor its chips can tell a browser which is chosen, so this
  * builds on its ripple.
  */
-export default function Segments({ label, options, value, onChange, testID, chips = false, style }) {
+export default function Segments({ label, options, value, onChange, testID, chips = false, perRow, style }) {
     const sheet = useSheet();
     return (
         <View
@@ -28,7 +28,11 @@ export default function Segments({ label, options, value, onChange, testID, chip
                         role="radio"
                         aria-checked={isChosen}
                         testID={`${testID}-${option.value}`}
-                        style={[sheet.target, !chips && sheet.segmentTarget]}
+                        style={[
+                            sheet.target,
+                            !chips && sheet.segmentTarget,
+                            perRow && { minWidth: `${100 / perRow}%` },
+                        ]}
                         onPress={() => {
                             tick();
                             onChange(option.value);
@@ -69,7 +73,7 @@ const useSheet = themed(({ colors }) =>
             flexGrow: 1,
             justifyContent: 'center',
             margin: 3,
-            paddingHorizontal: 5,
+            paddingHorizontal: 3,
             paddingVertical: GAP.xs,
             borderRadius: CORNER.control - 3,
         },

@@ -14,10 +14,9 @@ export default function Text({ kind = 'body', tone = 'text', style, ...props }) 
     );
 }
 
-const mapValues = (object, map) =>
-    StyleSheet.create(Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value)])));
-
 const useSheet = themed(({ text, colors }) => ({
-    kinds: mapValues(text, (style) => ({ ...style, fontVariant: ['tabular-nums'] })),
-    tones: mapValues(colors, (color) => ({ color })),
+    kinds: StyleSheet.create(text),
+    tones: StyleSheet.create(
+        Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+    ),
 }));

@@ -5,17 +5,20 @@ export const TYPEFACE = {
     bold: 'Inter_700Bold',
 };
 
+// Inter's tabular figures also widen hyphens, so prose goes without.
+const TABULAR = { fontVariant: ['tabular-nums'] };
+
 export const TEXT_STYLES = {
-    display: { size: 32, weight: 'bold', letterSpacing: -0.6 },
-    figure: { size: 24, weight: 'bold', letterSpacing: -0.4 },
-    stat: { size: 20, weight: 'bold', letterSpacing: -0.3 },
+    display: { size: 32, weight: 'bold', letterSpacing: -0.6, ...TABULAR },
+    figure: { size: 24, weight: 'bold', letterSpacing: -0.4, ...TABULAR },
+    stat: { size: 20, weight: 'bold', letterSpacing: -0.3, ...TABULAR },
     heading: { size: 17, weight: 'semibold' },
     body: { size: 15, weight: 'regular' },
     strong: { size: 15, weight: 'semibold' },
     control: { size: 13, weight: 'semibold' },
     note: { size: 13, weight: 'regular' },
     caps: { size: 12, weight: 'semibold', letterSpacing: 0.9, textTransform: 'uppercase' },
-    axis: { size: 12, weight: 'medium' },
+    axis: { size: 12, weight: 'medium', ...TABULAR },
 };
 
 export const LINE_HEIGHT = 1.3;
