@@ -47,7 +47,7 @@ export function createViewStore(source, initialWish) {
         (view.results = { ...view.results, [id]: { ...view.results[id], ...changes } });
 
     function stop(id) {
-        loads.get(id).abort();
+        loads.get(id).controller.abort();
         loads.delete(id);
         put(id, { isLoading: false, progress: null });
     }
@@ -58,8 +58,8 @@ export function createViewStore(source, initialWish) {
         const { id } = metric;
         const controller = new AbortController();
         const { signal } = controller;
-        controller.pastCut = wish.focus === id;
-        loads.set(id, controller);
+        const pastCut = wish.focus === id;
+        loads.set(id, { controller, pastCut });
         put(id, { isLoading: true, error: null, edition: null });
 
         function report(changes) {
@@ -79,7 +79,7 @@ export function createViewStore(source, initialWish) {
             if (!wish.canRead)
                 throw Object.assign(new Error('Access was not asked for'), { code: 'noAccess' });
             outcome = {
-                summary: await loader(metric, { signal, onProgress, onPeriod, pastCut: controller.pastCut }),
+                summary: await loader(metric, { signal, onProgress, onPeriod, pastCut }),
             };
         } catch ({ code = 'failed' }) {
             outcome = code === 'noAccess' ? { error: code, summary: null } : { error: code };

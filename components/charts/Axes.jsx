@@ -18,12 +18,26 @@ const STRIDES = {
 /** An upper bound on the width of an axis label. */
 export const textWidth = (text, scale) => (text.length * 7.2 + 3) * scale;
 
-/**
- * Both axes' labels, as Text so that they follow the system's text size. The time labels ride on one strip that
- * the UI thread moves; React hears only when the set of labels changes.
- */
-export default function Axes({ period, quantity, format, window, target, initialTop, plot }) {
+/** Moves the time labels on the UI thread. React hears only when the set of labels changes. */
+function MovingStrip({ window, count, width, choose, shown, onChange, style, children }) {
+    const key = shown.join();
+    useAnimatedReaction(
+        () => choose(window.get()),
+        (next, previous) => {
+            if (next.join() !== (previous?.join() ?? key)) scheduleOnRN(onChange, next);
+        },
+    );
+    const motion = useAnimatedStyle(() => {
+        const { from, span } = window.get();
+        return { width: (width * count) / span, transform: [{ translateX: (-from / span) * width }] };
+    });
+    return <Animated.View style={[style, motion]}>{children}</Animated.View>;
+}
+
+/** Both axes' labels, as Text so that they follow the system's text size. `window` is null until it can move. */
+export default function Axes({ period, quantity, format, window, topOf, plot }) {
     const { scale } = useTheme();
+    const [moved, setMoved] = useState(null);
     const count = period.buckets.length;
     const { left, top: inset, width, height } = plot;
     const strides = STRIDES[period.bucketUnit];
@@ -36,33 +50,36 @@ export default function Axes({ period, quantity, format, window, target, initial
         return Math.max(...spread.map((index) => textWidth(axisLabel(period, index, format), scale))) + GAP.s;
     }, [period, count, format, scale]);
 
-    function choose(current, top) {
+    function choose(current) {
         'worklet';
         const stride = labelStride(current.span, width, labelWidth, strides);
         return [
-            top,
+            topOf(current),
             stride,
             ...labelledRange(current, stride, width, labelWidth, { left, right: GAP.l }, count),
         ];
     }
-    const [shown, setShown] = useState(() => choose({ from: 0, span: count }, initialTop));
-    const key = shown.join();
-    useAnimatedReaction(
-        () => choose(window.get(), target.get()),
-        (next, previous) => {
-            if (next.join() !== (previous?.join() ?? key)) scheduleOnRN(setShown, next);
-        },
-    );
-    const strip = useAnimatedStyle(() => {
-        const { from, span } = window.get();
-        return { width: (width * count) / span, transform: [{ translateX: (-from / span) * width }] };
-    });
-
+    const shown = moved ?? choose({ from: 0, span: count });
     const [top, stride, first, next] = shown;
     const indexes = Array.from(
         { length: Math.max(0, Math.ceil((next - first) / stride)) },
         (_, at) => first + at * stride,
     );
+    const times = indexes.map((index) => (
+        <Text
+            key={index}
+            kind="axis"
+            tone="quiet"
+            testID="time-label"
+            style={[
+                styles.time,
+                { left: `${((index + 0.5) / count) * 100}%`, width: labelWidth, marginLeft: -labelWidth / 2 },
+            ]}
+        >
+            {axisLabel(period, index, format)}
+        </Text>
+    ));
+
     return (
         <View style={styles.layer} aria-hidden>
             {[0, 0.5, 1].map((share) => (
@@ -77,26 +94,21 @@ export default function Axes({ period, quantity, format, window, target, initial
                 </Text>
             ))}
             <View style={[styles.times, { top: inset + height + 6 * scale }]}>
-                <Animated.View style={[styles.strip, { left }, strip]}>
-                    {indexes.map((index) => (
-                        <Text
-                            key={index}
-                            kind="axis"
-                            tone="quiet"
-                            testID="time-label"
-                            style={[
-                                styles.time,
-                                {
-                                    left: `${((index + 0.5) / count) * 100}%`,
-                                    width: labelWidth,
-                                    marginLeft: -labelWidth / 2,
-                                },
-                            ]}
-                        >
-                            {axisLabel(period, index, format)}
-                        </Text>
-                    ))}
-                </Animated.View>
+                {window ? (
+                    <MovingStrip
+                        window={window}
+                        count={count}
+                        width={width}
+                        choose={choose}
+                        shown={shown}
+                        onChange={setMoved}
+                        style={[styles.strip, { left }]}
+                    >
+                        {times}
+                    </MovingStrip>
+                ) : (
+                    <View style={[styles.strip, { left, width }]}>{times}</View>
+                )}
             </View>
         </View>
     );

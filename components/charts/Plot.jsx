@@ -18,9 +18,18 @@ const RESCALE = { duration: 180 };
 
 export const chartHeight = (scale) => PLOT_HEIGHT + 36 * scale;
 
+/** Follows the window on the UI thread, with a value axis that glides to fit what is visible. */
+function LiveFrame({ window, topOf, width, height, children }) {
+    const target = useDerivedValue(() => topOf(window.get()));
+    const top = useDerivedValue(() => withTiming(target.get(), RESCALE));
+    return children({
+        live: useDerivedValue(() => ({ window: window.get(), top: top.get(), width, height })),
+    });
+}
+
 /**
  * What both charts share: axes, grid, gestures, the selection's marker and the accessible elements. `heights`
- * is what the value axis must hold for each bucket, and `children` draws the data, given the live frame.
+ * is what the value axis must hold for each bucket, and `children` draws the data, given the frame.
  */
 export default function Plot({
     period,
@@ -53,15 +62,26 @@ export default function Plot({
     const plot = { left, top: 12 * scale, width: outer - left, height: PLOT_HEIGHT };
     const { width, height } = plot;
 
-    const { gesture, window, resting, isZoomed, reset } = useZoom(count, width, onSelect, testID);
-    const target = useDerivedValue(() => axisTop(highestIn(heights, window.get()), axis));
-    const top = useDerivedValue(() => withTiming(target.get(), RESCALE));
-    const frame = useDerivedValue(() => ({ window: window.get(), top: top.get(), width, height }));
+    const { gesture, window, resting, isZoomed, isLive, reset } = useZoom(count, width, onSelect, testID);
+
+    function topOf(current) {
+        'worklet';
+        return axisTop(highestIn(heights, current), axis);
+    }
 
     function drawMarker(current) {
         'worklet';
         return `M${xOf(selected + 0.5, current.window, width)} ${-plot.top}V${height}`;
     }
+
+    const layers = (frame) => (
+        <>
+            {selected !== null && (
+                <LivePath frame={frame} draw={drawMarker} stroke={colors.faint} strokeWidth={1.5} />
+            )}
+            {children(frame)}
+        </>
+    );
 
     const box = { left, width, height: plot.top + height + GAP.s };
     return (
@@ -78,9 +98,8 @@ export default function Plot({
                 period={period}
                 quantity={quantity}
                 format={format}
-                window={window}
-                target={target}
-                initialTop={fullTop}
+                window={isLive ? window : null}
+                topOf={topOf}
                 plot={plot}
             />
             <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -102,15 +121,13 @@ export default function Plot({
                             d={[0, height / 2, height].map((y) => `M0 ${y}H${width}`).join('')}
                             stroke={colors.line}
                         />
-                        {selected !== null && (
-                            <LivePath
-                                frame={frame}
-                                draw={drawMarker}
-                                stroke={colors.faint}
-                                strokeWidth={1.5}
-                            />
+                        {isLive ? (
+                            <LiveFrame window={window} topOf={topOf} width={width} height={height}>
+                                {layers}
+                            </LiveFrame>
+                        ) : (
+                            layers({ window: resting, top: fullTop, width, height })
                         )}
-                        {children(frame)}
                     </Svg>
                     {labelOf && (
                         <BucketTargets

@@ -14,10 +14,12 @@ const IS_FOCUS_ON_PAGE = Platform.OS === 'web';
 
 /**
  * A chart's gestures. `window` moves on the UI thread; React learns only where it will come to rest, as
- * `resting`. `onSelect` gets a bucket's index, once for each bucket that a finger reaches.
+ * `resting`. Nothing can move before the first pinch, so until `isLive` a chart is drawn without animation.
+ * `onSelect` gets a bucket's index, once for each bucket that a finger reaches.
  */
 export function useZoom(count, width, onSelect, testID) {
     const [resting, setResting] = useState({ from: 0, span: count });
+    const [isLive, setIsLive] = useState(false);
     const window = useSharedValue(resting);
     const grip = useSharedValue({ origin: 0, anchor: 0, span: count, index: -1, isPinching: false });
     const isZoomed = resting.span < count;
@@ -46,10 +48,13 @@ export function useZoom(count, width, onSelect, testID) {
 
         const pinch = Gesture.Pinch()
             .withTestId(`${testID}-pinch`)
-            .onTouchesDown(({ allTouches: [touch] }) => {
+            .onTouchesDown(({ allTouches: [touch], numberOfTouches }) => {
                 if (IS_FOCUS_ON_PAGE) hold({ origin: touch.absoluteX - touch.x });
+                if (numberOfTouches > 1) scheduleOnRN(setIsLive, true);
             })
             .onStart(({ focalX, scale }) => {
+                // A trackpad pinches without touches.
+                scheduleOnRN(setIsLive, true);
                 const now = window.get();
                 hold({
                     anchor: positionAt(focalX - grip.get().origin, now, width),
@@ -108,5 +113,5 @@ export function useZoom(count, width, onSelect, testID) {
         };
     }, [count, width, onSelect, testID, window, grip]);
 
-    return { ...controls, window, resting, isZoomed };
+    return { ...controls, window, resting, isZoomed, isLive };
 }

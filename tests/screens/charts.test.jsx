@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { ScreenStackItem } from 'react-native-screens';
 import { Text as SvgText } from 'react-native-svg';
+import Axes from '../../components/charts/Axes';
 import * as geometry from '../../components/charts/geometry';
 import LivePath from '../../components/charts/LivePath';
 import * as paths from '../../components/charts/paths';
@@ -104,16 +105,17 @@ describe.each([
 
     test('the paths move on every frame of a pinch, and React does not render for each', async () => {
         const { onStart, onUpdate } = gesture('pinch').handlers;
-        const { frame } = byId(chart).findAllByType(LivePath)[0].props;
         const spans = new Set();
         onRender.mockClear();
-        onStart({ focalX: xAt(5), scale: 1 });
+        await act(async () => onStart({ focalX: xAt(5), scale: 1 }));
+        await settle();
+        const { live } = byId(chart).findAllByType(LivePath)[0].props.frame;
         for (let step = 1; step <= 60; step++) {
             await act(async () => {
                 onUpdate({ focalX: xAt(5), scale: 1 + step / 10, numberOfPointers: 2 });
                 await jest.advanceTimersByTimeAsync(50);
             });
-            spans.add(frame.get().window.span);
+            spans.add(live.get().window.span);
         }
         expect(spans.size).toBe(60);
         // Only a change in the set of axis labels renders.
@@ -123,7 +125,7 @@ describe.each([
 
 describe('what a browser forgives and a phone does not', () => {
     // Worklets hand these to scheduleOnRN, and never call them.
-    const ON_JS_THREAD = ['onSelect', 'setResting'];
+    const ON_JS_THREAD = ['onSelect', 'setResting', 'setIsLive'];
     const FROM_LIBRARIES = ['scheduleOnRN', 'withTiming', 'Easing'];
 
     /** The names of the plain functions that `worklet` is, or can reach. */
@@ -152,7 +154,8 @@ describe('what a browser forgives and a phone does not', () => {
             .UNSAFE_getAllByType(LivePath)
             .map(({ props }, index) => [`path ${index}`, props.draw]);
         expect(callbacks.length).toBeGreaterThanOrEqual(2 * GESTURES.length);
-        const worklets = [...Object.entries({ ...geometry, ...paths }), ...callbacks, ...draws];
+        const axes = screen.UNSAFE_getAllByType(Axes).map(({ props }) => ['axis top', props.topOf]);
+        const worklets = [...Object.entries({ ...geometry, ...paths }), ...callbacks, ...draws, ...axes];
         expect(worklets.flatMap(([name, worklet]) => strays(name, worklet))).toEqual([]);
     });
 
