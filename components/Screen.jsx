@@ -2,7 +2,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP } from '../constants/theme';
 
-export const WIDEST = 1100;
+const WIDEST = 1100;
 export const WIDEST_FORM = 620;
 
 /** The width that a screen's content has. It follows rotation and split screens. */

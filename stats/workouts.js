@@ -66,7 +66,7 @@ function rivalsOf(activities) {
 }
 
 /** The store's workouts as activities, in order: impossible ones left out, and copies counted once. */
-export function activitiesOf(workouts, now) {
+function activitiesOf(workouts, now) {
     const activities = workouts
         .filter((workout) => isPossible(workout, workout.durationSec, now))
         .map((workout) => activityOf(workout, now))
