@@ -30,7 +30,7 @@ function MetricCard({ metric, result = {}, width, isTall, onOpen }) {
     const sideHeight = isStacked ? Math.max(isTall ? 96 : 0, TOUCH_TARGET * scale * 1.25) : 52 * scale;
     const description = summary && summaryText(summary, quantity, format);
 
-    let side = <Loading progress={progress} />;
+    let side = isLoading && <Loading progress={progress} />;
     if (error) side = <Failure metric={metric} error={error} />;
     else if (summary && !(isLoading && progress > 0)) {
         side = (

@@ -66,12 +66,14 @@ test('a slow answer never shows under another title, and a period seen before sh
 }) => {
     await openApp(page, { scenario: TWO_DAYS, preferences: DAY });
     await expect(shown(page, 'delta-steps')).toHaveText('+12%');
-    const size = await shown(page, 'card-steps').boundingBox();
+    const sizeOfCard = () =>
+        shown(page, 'card-steps').evaluate((card) => [card.offsetWidth, card.offsetHeight]);
+    const size = await sizeOfCard();
     await setScenario(page, { delayMs: 3_600_000 });
     await shown(page, 'period-back').tap();
     await expect(shown(page, 'card-steps').getByRole('progressbar')).toBeVisible();
     await expect(shown(page, 'total-steps')).toHaveCount(0);
-    expect(await shown(page, 'card-steps').boundingBox()).toEqual(size);
+    expect(await sizeOfCard()).toEqual(size);
     await shown(page, 'period-next').tap();
     await expect(shown(page, 'total-steps')).toHaveText('1,120');
     await expect(page.getByRole('progressbar')).toHaveCount(0);
