@@ -11,8 +11,8 @@ import { GAP } from '../constants/theme';
 import { useSay } from '../context/MessageContext';
 import { useSavedRanges } from '../context/useSavedRanges';
 import { useView, useViewActions } from '../context/ViewContext';
-import { dayOf, toIsoDate } from '../utils/calendar';
-import { parseRange } from '../utils/rangeInput';
+import { dayOf } from '../utils/calendar';
+import { brokenLimit } from '../utils/rangeInput';
 
 export default function RangePicker({ navigation }) {
     const say = useSay();
@@ -25,12 +25,9 @@ export default function RangePicker({ navigation }) {
     const apply = useCallback(
         ({ first, last }) => {
             // A saved range can end tomorrow after a flight west, but one that breaks a limit outright is refused.
-            const { error } = parseRange(
-                toIsoDate(first),
-                toIsoDate(last),
-                Math.max(last, dayOf(Date.now())),
-            );
-            if (error || first > dayOf(Date.now())) return say(error ?? 'This range has not started yet.');
+            const broken = brokenLimit({ first, last }, last);
+            if (broken) return say(broken.error);
+            if (first > dayOf(Date.now())) return say('This range has not started yet.');
             select({ kind: 'custom', first, last });
             return navigation.goBack();
         },

@@ -36,18 +36,22 @@ export function parseDate(typed) {
     return { day: dayFrom(year, month, date) };
 }
 
+/** The first limit that a range breaks, as `{ field, error }`, or null. */
+export function brokenLimit({ first, last }, today) {
+    if (first > last) return { field: 'start', error: 'The start date must be on or before the end date.' };
+    if (last > today) return { field: 'end', error: 'The end date cannot be in the future.' };
+    if (last >= addMonths(first, 60))
+        return { field: 'start', error: 'A range can be at most 5 years long.' };
+    return null;
+}
+
 /** `field` says which of the two the error is about. */
 export function parseRange(startText, endText, today) {
     const [start, end] = [parseDate(startText), parseDate(endText)];
     const days = { first: start.day, last: end.day };
     if (start.error) return { ...days, field: 'start', error: `Start date: ${start.error}` };
     if (end.error) return { ...days, field: 'end', error: `End date: ${end.error}` };
-    if (start.day > end.day)
-        return { ...days, field: 'start', error: 'The start date must be on or before the end date.' };
-    if (end.day > today) return { ...days, field: 'end', error: 'The end date cannot be in the future.' };
-    if (end.day >= addMonths(start.day, 60))
-        return { ...days, field: 'start', error: 'A range can be at most 5 years long.' };
-    return days;
+    return { ...days, ...brokenLimit(days, today) };
 }
 
 export function parseName(typed) {
